@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { Field } from './field.js';
+
+// "11," is on its way to "11,000", and "0" to "0.17".
+const UNFINISHED = /^\$?\s*(|0?[.,]?0?|[1-9][\d, ]*[, ]\d{0,2})$/;
+
+/** A number field that holds back its `problem` only while more typing could still put it right. */
+export function AmountField({
+    value,
+    problem,
+    onChangeText,
+    onBlur,
+    ...props
+}) {
+    const [isLeft, setIsLeft] = useState(false);
+
+    function handleChange(text) {
+        setIsLeft(false);
+        onChangeText(text);
+    }
+
+    function handleBlur() {
+        setIsLeft(true);
+        onBlur?.();
+    }
+
+    return (
+        <Field
+            variant="number"
+            value={value}
+            problem={!isLeft && UNFINISHED.test(value) ? null : problem}
+            onChangeText={handleChange}
+            onBlur={handleBlur}
+            {...props}
+        />
+    );
+}

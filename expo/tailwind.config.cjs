@@ -1,0 +1,51 @@
+const path = require('node:path');
+const {
+    CARD_RADIUS,
+    COLUMN_WIDTH,
+    FONTS,
+    MARK_COLORS,
+    THEMES,
+} = require('./components/design-system/tokens.js');
+
+function mapEntries(object, mapEntry) {
+    return Object.fromEntries(Object.entries(object).map(mapEntry));
+}
+
+function rootVariables(theme) {
+    return {
+        ':root': mapEntries(theme, ([role, color]) => [
+            `--color-${role}`,
+            color,
+        ]),
+    };
+}
+
+module.exports = {
+    darkMode: 'media',
+    content: [path.join(__dirname, '{app,components}/**/*.js')],
+    presets: [require('nativewind/preset')],
+    theme: {
+        colors: {
+            transparent: 'transparent',
+            ...MARK_COLORS,
+            ...mapEntries(THEMES.light, ([role]) => [
+                role,
+                `var(--color-${role})`,
+            ]),
+        },
+        fontFamily: FONTS,
+        extend: {
+            borderRadius: { card: `${CARD_RADIUS}px` },
+            maxWidth: { column: `${COLUMN_WIDTH}px` },
+        },
+    },
+    plugins: [
+        ({ addBase }) =>
+            addBase({
+                ...rootVariables(THEMES.light),
+                '@media (prefers-color-scheme: dark)': rootVariables(
+                    THEMES.dark,
+                ),
+            }),
+    ],
+};
