@@ -1,0 +1,41 @@
+import { roundMileage } from '@lotlamp/common/contract/valuations.js';
+import { DAY_MS } from '../lib/storage/cache-store.js';
+import { useServices } from './services.js';
+import { useCachedLookup, useCacheEntry } from './use-cached-lookup.js';
+
+const LIFETIME_MS = 7 * DAY_MS;
+
+/** Without a mileage, the value is for the model's average one. */
+export function useMarketValue(vin, exactMileage = null) {
+    const { relay } = useServices();
+    const mileage = exactMileage ? roundMileage(exactMileage) : undefined;
+
+    return useCachedLookup({
+        key: `value:${vin}:${mileage ?? 'average'}`,
+        lifetimeMs: LIFETIME_MS,
+        fetchValue: () => relay.getMarketValue({ vin, mileage }),
+    });
+}
+
+export function useDepreciation(vin) {
+    const { relay } = useServices();
+
+    return useCachedLookup({
+        key: `depreciation:${vin}`,
+        lifetimeMs: LIFETIME_MS,
+        fetchValue: () => relay.getDepreciation({ vin }),
+    });
+}
+
+/** No service supplies a fuel price, so the last one typed is offered for a week. */
+export function useLastFuelPrice({ isElectric }) {
+    const cache = useCacheEntry({
+        key: `fuel-price:${isElectric ? 'kwh' : 'gallon'}`,
+        lifetimeMs: LIFETIME_MS,
+    });
+
+    return {
+        price: cache.isFresh ? cache.entry.value : null,
+        remember: (value) => cache.keep({ value, fetchedAt: Date.now() }),
+    };
+}
