@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { choosePhoto } from '../../lib/device/choose-photo.js';
+import { Button } from '../design-system/button.js';
+
+/** `photo` is from `usePreparedPhoto`. `onPhoto` gets the image in base64. */
+export function PhotoButtons({ photo, isPrimary = false, onPhoto }) {
+    const choose = (source) =>
+        photo.run(
+            () => choosePhoto(source),
+            (image) => image && onPhoto(image),
+        );
+
+    return (
+        <View className="flex-row flex-wrap gap-2">
+            <Button
+                variant="secondary"
+                icon="photo"
+                className="grow"
+                isBusy={photo.isPending}
+                onPress={() => choose('library')}
+            >
+                Pick photo
+            </Button>
+            <Button
+                variant={isPrimary ? 'primary' : 'secondary'}
+                icon="camera"
+                className="grow"
+                isBusy={photo.isPending}
+                onPress={() => choose('camera')}
+            >
+                Take photo
+            </Button>
+        </View>
+    );
+}

@@ -1,0 +1,24 @@
+import { formatVinEnding } from '../../lib/format/car-name.js';
+import { nameCar } from '../../lib/garage/search-cars.js';
+import { Card } from '../design-system/card.js';
+import { Divided } from '../design-system/divided.js';
+import { Row } from '../design-system/row.js';
+
+/** Cars to choose from, by name and VIN ending. */
+export function CarListCard({ title, icon, cars, onChoose }) {
+    return cars?.length > 0 ? (
+        <Card title={title}>
+            <Divided>
+                {cars.map((car) => (
+                    <Row
+                        key={car.vin}
+                        icon={icon}
+                        title={nameCar(car)}
+                        detail={formatVinEnding(car.vin)}
+                        onPress={() => onChoose(car.vin)}
+                    />
+                ))}
+            </Divided>
+        </Card>
+    ) : null;
+}
