@@ -1,0 +1,1 @@
+module.exports = require('@lotlamp/app/babel.config.cjs');

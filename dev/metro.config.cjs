@@ -1,0 +1,1 @@
+module.exports = require('@lotlamp/app/create-metro-config.cjs')(__dirname);
