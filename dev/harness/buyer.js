@@ -86,6 +86,16 @@ export async function createBuyer(page, { webUrl, standInsUrl, relayUrl }) {
             await tap('Agree and send');
         },
 
+        // A browser calls its camera ready before the first frame has come.
+        async capturePlate() {
+            await page.waitForFunction(
+                () =>
+                    document.querySelector('video')?.readyState ===
+                    HTMLMediaElement.HAVE_ENOUGH_DATA,
+            );
+            await tap('Capture plate');
+        },
+
         async setModel(behaviour) {
             await tap('Sample cars');
             await radio(behaviour).click();
@@ -105,6 +115,7 @@ export async function createBuyer(page, { webUrl, standInsUrl, relayUrl }) {
             await context.route(`${webUrl}/**`, async (route) =>
                 route.fulfill({ response: await route.fetch() }),
             );
+            await context.grantPermissions(['local-network-access']);
             await context.setOffline(true);
         },
         goOnline: () => context.setOffline(false),

@@ -39,7 +39,7 @@ export const TOURS = {
         await buyer.restart();
         await look('scan', 'Line up');
         await buyer.setModel('Refuse');
-        await buyer.tap('Capture plate');
+        await buyer.capturePlate();
         await look('consent', 'Send this photo?');
         await buyer.tap('Agree and send');
         await look('scan-refused', "Couldn't assess");

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { Field } from './field.js';
 
 // "11," is on its way to "11,000", and "0" to "0.17".
@@ -13,6 +14,16 @@ export function AmountField({
     ...props
 }) {
     const [isLeft, setIsLeft] = useState(false);
+
+    // Android's Back hides the keyboard without leaving the field, and leaving is what commits an amount.
+    useEffect(() => {
+        const subscription = Keyboard.addListener(
+            'keyboardDidHide',
+            () => Platform.OS === 'android' && Keyboard.dismiss(),
+        );
+
+        return () => subscription.remove();
+    }, []);
 
     function handleChange(text) {
         setIsLeft(false);

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Footnote, Text } from './text.js';
-import { useColors } from './use-colors.js';
 
 const CHARACTERS_AS_TYPED = {
     autoCapitalize: 'characters',
@@ -38,7 +37,7 @@ export function Field({
     ...props
 }) {
     const [isFocused, setIsFocused] = useState(false);
-    const colors = useColors();
+
     const { typeface, ...keyboard } = VARIANTS[variant];
     const restingBorder = isFocused
         ? 'border-brand bg-brand-soft'
@@ -65,10 +64,10 @@ export function Field({
                     aria-label={label}
                     aria-invalid={Boolean(problem)}
                     accessibilityHint={problem ?? hint}
-                    className={`min-w-0 flex-1 py-3 text-ink web:outline-none ${props.multiline ? 'min-h-20' : 'min-h-12'} ${typeface}`}
+                    className={`min-w-0 flex-1 py-3 text-ink placeholder:text-muted web:outline-none ${props.multiline ? 'min-h-20' : 'min-h-12'} ${typeface}`}
                     maxFontSizeMultiplier={2}
                     textAlignVertical={props.multiline ? 'top' : 'center'}
-                    placeholderTextColor={colors.muted}
+
                     onFocus={() => setIsFocused(true)}
                     onBlur={handleBlur}
                     {...keyboard}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../lib/format/numbers.js';
-import { findDifferingIndexes } from '../../lib/inspection/assess-walk-around.js';
+import { findDifferingIndexes } from '../../lib/vin/doubt-vin.js';
 import { readTypedVin } from '../../lib/vin/read-vin.js';
 import { useSaveAnswer } from '../../queries/car.js';
 import { VinField } from '../capture/vin-field.js';
