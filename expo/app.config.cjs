@@ -35,7 +35,12 @@ module.exports = function createAppConfig({ projectRoot }) {
         ios: {
             bundleIdentifier: appId,
             config: { usesNonExemptEncryption: false },
-            infoPlist: { SKIncludeConsumableInAppPurchaseHistory: true },
+            infoPlist: {
+                SKIncludeConsumableInAppPurchaseHistory: true,
+                NSAppTransportSecurity: {
+                    NSAllowsArbitraryLoads: !isProduction,
+                },
+            },
         },
         android: {
             package: appId,
@@ -89,7 +94,7 @@ module.exports = function createAppConfig({ projectRoot }) {
                     backgroundColor: MARK_COLORS.night,
                 },
             ],
-            ['expo-dev-client', { addGeneratedScheme: !isProduction }],
+
             'expo-iap',
             local('plugins/with-android-backup-rules.cjs'),
         ],

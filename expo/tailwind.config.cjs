@@ -33,8 +33,9 @@ module.exports = {
                 `var(--color-${role})`,
             ]),
         },
-        fontFamily: FONTS,
         extend: {
+            // Under `extend`, or NativeWind's own `mono` would win on a phone.
+            fontFamily: FONTS,
             borderRadius: { card: `${CARD_RADIUS}px` },
             maxWidth: { column: `${COLUMN_WIDTH}px` },
         },
