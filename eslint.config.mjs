@@ -63,7 +63,11 @@ export default [
     {
         languageOptions: {
             parserOptions: { ecmaFeatures: { jsx: true } },
-            globals: globals['shared-node-browser'],
+            globals: {
+                ...globals['shared-node-browser'],
+                requestAnimationFrame: 'readonly',
+                cancelAnimationFrame: 'readonly',
+            },
         },
         plugins: { 'import-x': importX, react },
         settings: {

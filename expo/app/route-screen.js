@@ -1,22 +1,24 @@
 import { isVin } from '@lotlamp/common/vin.js';
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { memo, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../components/design-system/button.js';
 import { ErrorNotice } from '../components/design-system/error-notice.js';
 import { BadLinkScreen } from '../components/root/bad-link-screen.js';
 import { Screen } from '../components/root/screen.js';
+import { useCache } from '../queries/cache.js';
 import { useCar } from '../queries/car.js';
 import { ROUTES } from './routes.js';
 
 function CarRoute({ vin, screen: CarScreen }) {
     const { data: car, error, refetch } = useCar(vin);
+    const isCacheRead = !useCache(vin).isPending;
 
     if (car) {
-        return <CarScreen car={car} />;
+        return isCacheRead ? <CarScreen car={car} /> : null;
     }
 
-    return (
+    return error ? (
         <Screen title="Lotlamp">
             <ErrorNotice error={error}>
                 <Button variant="secondary" onPress={refetch}>
@@ -24,23 +26,12 @@ function CarRoute({ vin, screen: CarScreen }) {
                 </Button>
             </ErrorNotice>
         </Screen>
-    );
+    ) : null;
 }
 
-export function RouteScreen({ route: { name, params } }) {
-    const { path, screen: PlainScreen, startsAfresh } = ROUTES[name];
-    const isFocused = useIsFocused();
-    const vin = String(params?.vin).toUpperCase();
-
-    // A screen that is only hidden would keep its keyboard. This runs before the next screen's field takes focus.
-    useLayoutEffect(
-        () => (isFocused ? () => Keyboard.dismiss() : undefined),
-        [isFocused],
-    );
-
-    if (startsAfresh && !isFocused) {
-        return null;
-    }
+const RouteContent = memo(function RouteContent({ name, linkedVin }) {
+    const { path, screen: PlainScreen } = ROUTES[name];
+    const vin = linkedVin?.toUpperCase();
 
     if (!path.includes(':vin')) {
         return <PlainScreen />;
@@ -51,5 +42,22 @@ export function RouteScreen({ route: { name, params } }) {
         <CarRoute key={vin} vin={vin} screen={PlainScreen} />
     ) : (
         <BadLinkScreen hasBadVin />
+    );
+});
+
+export function RouteScreen({ route: { name, params } }) {
+    const isFocused = useIsFocused();
+
+    // A screen that is only hidden would keep its keyboard. This runs before the next screen's field takes focus.
+    useLayoutEffect(
+        () => (isFocused ? () => Keyboard.dismiss() : undefined),
+        [isFocused],
+    );
+
+    return ROUTES[name].startsAfresh && !isFocused ? null : (
+        <RouteContent
+            name={name}
+            linkedVin={params?.vin && String(params.vin)}
+        />
     );
 }

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
+import { cacheQuery } from './cache.js';
 import { ON_DEVICE, STORED } from './query-client.js';
 import { useServices } from './services.js';
 import { useAction } from './use-action.js';
@@ -8,57 +9,35 @@ import { useAction } from './use-action.js';
 export const GARAGE_KEY = [STORED, 'garage'];
 export const carKey = (vin) => [STORED, 'car', vin];
 
-/** Everything that the phone has stored about one car, in the Garage or not. */
+// Long enough to skip the rows that only scroll or flicker past.
+const PREFETCH_AFTER_MS = 150;
+
+function carQuery({ storage }, vin) {
+    return {
+        queryKey: carKey(vin),
+        queryFn: () => storage.garage.readCar(vin),
+        ...ON_DEVICE,
+    };
+}
+
 export function useCar(vin) {
-    const { storage } = useServices();
+    return useQuery(carQuery(useServices(), vin));
+}
 
-    async function readCar() {
-        const [entry, unlock] = await Promise.all([
-            storage.garage.find(vin),
-            storage.unlocks.find(vin),
-        ]);
+/** Reads a car that is one tap away, so that its screen opens in one frame. It makes no network call. */
+export function usePrefetchCar(vin) {
+    const services = useServices();
+    const queryClient = useQueryClient();
 
-        if (!entry) {
-            return {
-                vin,
-                unlock,
-                priceChecks: [],
-                diagnoses: [],
-                answers: {},
-                untickedFindings: [],
-            };
-        }
+    useEffect(() => {
+        const prefetch = () =>
+            [carQuery, cacheQuery].forEach((query) =>
+                queryClient.prefetchQuery(query(services, vin)),
+            );
+        const timer = vin ? setTimeout(prefetch, PREFETCH_AFTER_MS) : undefined;
 
-        const [
-            report,
-            untickedFindings,
-            priceChecks,
-            costEstimate,
-            diagnoses,
-            answers,
-        ] = await Promise.all([
-            storage.reports.find(vin),
-            storage.reports.listUntickedFindings(vin),
-            storage.pricing.listPriceChecks(vin),
-            storage.pricing.findCostEstimate(vin),
-            storage.diagnoses.list(vin),
-            storage.inspections.readAnswers(vin),
-        ]);
-
-        return {
-            vin,
-            entry,
-            unlock,
-            report,
-            untickedFindings,
-            priceChecks,
-            costEstimate,
-            diagnoses,
-            answers,
-        };
-    }
-
-    return useQuery({ queryKey: carKey(vin), queryFn: readCar, ...ON_DEVICE });
+        return () => clearTimeout(timer);
+    }, [services, queryClient, vin]);
 }
 
 /** Mutation options for a change to a car, named here or in the input. It is done once the car's screens show it. */

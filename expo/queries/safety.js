@@ -18,7 +18,8 @@ function useModelSearch(car, { topic, lifetimeMs }) {
     const isNamed = isFullyNamed(vehicle);
 
     const lookup = useCachedLookup({
-        key: `${topic}:${vin}`,
+        vin,
+        topic,
         lifetimeMs,
         input: isSettled && isNamed ? vehicle : null,
         isComplete: ({ gap }) => !PASSING_GAPS.includes(gap),

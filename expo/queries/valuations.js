@@ -1,7 +1,8 @@
 import { roundMileage } from '@lotlamp/common/contract/valuations.js';
 import { DAY_MS } from '../lib/storage/cache-store.js';
+import { useCacheEntry } from './cache.js';
 import { useServices } from './services.js';
-import { useCachedLookup, useCacheEntry } from './use-cached-lookup.js';
+import { useCachedLookup } from './use-cached-lookup.js';
 
 const LIFETIME_MS = 7 * DAY_MS;
 
@@ -11,7 +12,8 @@ export function useMarketValue(vin, exactMileage = null) {
     const mileage = exactMileage ? roundMileage(exactMileage) : undefined;
 
     return useCachedLookup({
-        key: `value:${vin}:${mileage ?? 'average'}`,
+        vin,
+        topic: `value:${mileage ?? 'average'}`,
         lifetimeMs: LIFETIME_MS,
         fetchValue: () => relay.getMarketValue({ vin, mileage }),
     });
@@ -21,7 +23,8 @@ export function useDepreciation(vin) {
     const { relay } = useServices();
 
     return useCachedLookup({
-        key: `depreciation:${vin}`,
+        vin,
+        topic: 'depreciation',
         lifetimeMs: LIFETIME_MS,
         fetchValue: () => relay.getDepreciation({ vin }),
     });
@@ -30,7 +33,8 @@ export function useDepreciation(vin) {
 /** No service supplies a fuel price, so the last one typed is offered for a week. */
 export function useLastFuelPrice({ isElectric }) {
     const cache = useCacheEntry({
-        key: `fuel-price:${isElectric ? 'kwh' : 'gallon'}`,
+        subject: 'fuel-price',
+        topic: isElectric ? 'kwh' : 'gallon',
         lifetimeMs: LIFETIME_MS,
     });
 

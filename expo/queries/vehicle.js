@@ -9,7 +9,8 @@ import { useCachedLookup } from './use-cached-lookup.js';
 export function useVehicle({ vin, entry }) {
     const { nhtsa } = useServices();
     const decode = useCachedLookup({
-        key: `decode:${vin}`,
+        vin,
+        topic: 'decode',
         lifetimeMs: 7 * DAY_MS,
         fetchValue: () => nhtsa.decode({ vin }),
     });

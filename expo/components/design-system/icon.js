@@ -42,6 +42,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from './use-colors.js';
 
@@ -92,7 +93,12 @@ const SHAPES = {
     zoom: ZoomIn,
 };
 
-export function Icon({ name, tone = 'ink', size = 20, isFilled = false }) {
+export const Icon = memo(function Icon({
+    name,
+    tone = 'ink',
+    size = 20,
+    isFilled = false,
+}) {
     const Shape = SHAPES[name];
     const color = useColors()[tone];
 
@@ -101,4 +107,4 @@ export function Icon({ name, tone = 'ink', size = 20, isFilled = false }) {
             <Shape color={color} fill={isFilled ? color : 'none'} size={size} />
         </View>
     );
-}
+});

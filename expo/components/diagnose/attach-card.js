@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatVinEnding } from '../../lib/format/car-name.js';
 import { nameCar } from '../../lib/garage/search-cars.js';
 import { useAttachDiagnosis } from '../../queries/car.js';
 import { useKnownCars } from '../../queries/garage.js';
@@ -8,8 +7,8 @@ import { Card } from '../design-system/card.js';
 import { Divided } from '../design-system/divided.js';
 import { ErrorNotice } from '../design-system/error-notice.js';
 import { Notice } from '../design-system/notice.js';
-import { Row } from '../design-system/row.js';
 import { Footnote, Text } from '../design-system/text.js';
+import { CarOption } from '../vehicle/car-list-card.js';
 import { GarageState } from '../vehicle/garage-state.js';
 import { useCarPicker } from '../vehicle/use-car-search.js';
 
@@ -49,12 +48,11 @@ export function AttachCard({ diagnosis }) {
                     ) : (
                         <Divided>
                             {shown.map((car) => (
-                                <Row
+                                <CarOption
                                     key={car.vin}
                                     icon="car"
                                     endIcon="add"
-                                    title={nameCar(car)}
-                                    detail={formatVinEnding(car.vin)}
+                                    car={car}
                                     onPress={() =>
                                         attach.run({
                                             vin: car.vin,

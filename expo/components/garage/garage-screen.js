@@ -37,7 +37,8 @@ function CarList({ cars, onDelete }) {
             />
             <FlatList
                 data={shown}
-                keyExtractor={(car) => car.vin}
+                // By place, so that a keystroke refills the rows on screen instead of building their gestures anew.
+                keyExtractor={(_car, index) => String(index)}
                 renderItem={renderItem}
                 initialNumToRender={6}
                 maxToRenderPerBatch={4}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../design-system/icon.js';
@@ -15,6 +15,13 @@ export const SwipeableCarRow = memo(function SwipeableCarRow({
     const navigation = useNavigation();
     const swipeable = useRef(null);
     const [isSwiped, setIsSwiped] = useState(false);
+
+    // A row that is refilled with another car must not stay open on Delete.
+    useEffect(() => {
+        const row = swipeable.current;
+
+        return isSwiped ? () => row.close() : undefined;
+    }, [car.vin, isSwiped]);
 
     function requestDelete() {
         swipeable.current.close();

@@ -4,6 +4,7 @@ import { assessReport } from '../../lib/findings/assess-report.js';
 import { formatDay } from '../../lib/format/dates.js';
 import { AMOUNT_RULES } from '../../lib/pricing/read-amount.js';
 import { useRecalls } from '../../queries/safety.js';
+import { BelowTheFold } from '../design-system/below-the-fold.js';
 import { Button } from '../design-system/button.js';
 import { Card } from '../design-system/card.js';
 import { Divided } from '../design-system/divided.js';
@@ -93,49 +94,51 @@ export function ReportScreen({ car }) {
             <Footnote>Records as of {formatDay(report.generatedAt)}</Footnote>
             <StatusChips sections={sections} />
             <SectionCard name="title" sections={sections} />
-            <SectionCard name="odometer" sections={sections}>
-                {report.odometerReadings?.length > 0 ? (
-                    <OdometerReadings readings={report.odometerReadings} />
-                ) : null}
-                <CarAmountField
-                    car={car}
-                    name="dashMiles"
-                    rule={AMOUNT_RULES.mileage}
-                    label="What the dash shows"
-                    unit="miles"
-                    hint="Checked against the records. A higher figure doesn't prove the mileage."
-                />
-            </SectionCard>
-            <SectionCard name="accident" sections={sections} />
-            <SectionCard name="ownership" sections={sections}>
-                {report.ownershipEvents?.length > 0 ? (
-                    <OwnershipTimeline events={report.ownershipEvents} />
-                ) : null}
-            </SectionCard>
-            <Card>
-                <Divided>
-                    <Row
-                        icon="car"
-                        title="Snapshot"
-                        detail="Specs, recalls, value and your notes"
-                        onPress={() => navigate('Snapshot', { vin })}
+            <BelowTheFold>
+                <SectionCard name="odometer" sections={sections}>
+                    {report.odometerReadings?.length > 0 ? (
+                        <OdometerReadings readings={report.odometerReadings} />
+                    ) : null}
+                    <CarAmountField
+                        car={car}
+                        name="dashMiles"
+                        rule={AMOUNT_RULES.mileage}
+                        label="What the dash shows"
+                        unit="miles"
+                        hint="Checked against the records. A higher figure doesn't prove the mileage."
                     />
-                    <Row
-                        icon="walkAround"
-                        title="Walk-around"
-                        detail="Look for what no record holds"
-                        onPress={() => navigate('WalkAround', { vin })}
-                    />
-                    <Row
-                        icon="cost"
-                        title="Cost to Own"
-                        detail="Fuel, upkeep and resale, year by year"
-                        onPress={() => navigate('CostToOwn', { vin })}
-                    />
-                </Divided>
-            </Card>
-            <DeleteCarButton car={car} />
-            <DisclaimerCard notice={report.notice} />
+                </SectionCard>
+                <SectionCard name="accident" sections={sections} />
+                <SectionCard name="ownership" sections={sections}>
+                    {report.ownershipEvents?.length > 0 ? (
+                        <OwnershipTimeline events={report.ownershipEvents} />
+                    ) : null}
+                </SectionCard>
+                <Card>
+                    <Divided>
+                        <Row
+                            icon="car"
+                            title="Snapshot"
+                            detail="Specs, recalls, value and your notes"
+                            onPress={() => navigate('Snapshot', { vin })}
+                        />
+                        <Row
+                            icon="walkAround"
+                            title="Walk-around"
+                            detail="Look for what no record holds"
+                            onPress={() => navigate('WalkAround', { vin })}
+                        />
+                        <Row
+                            icon="cost"
+                            title="Cost to Own"
+                            detail="Fuel, upkeep and resale, year by year"
+                            onPress={() => navigate('CostToOwn', { vin })}
+                        />
+                    </Divided>
+                </Card>
+                <DeleteCarButton car={car} />
+                <DisclaimerCard notice={report.notice} />
+            </BelowTheFold>
         </Screen>
     );
 }

@@ -31,13 +31,17 @@ export function Screen({
     children,
 }) {
     const scrollView = useRef(null);
+    const scrolledFor = useRef(scrollToTopOn);
     const insets = useSafeAreaInsets();
     const { name } = useRoute();
     const isTab = TABS.some(({ route }) => route === name);
     const hasBottomBar = isTab || Boolean(footer);
 
     useEffect(() => {
-        scrollView.current?.scrollTo({ y: 0, animated: false });
+        if (scrolledFor.current !== scrollToTopOn) {
+            scrolledFor.current = scrollToTopOn;
+            scrollView.current.scrollTo({ y: 0, animated: false });
+        }
     }, [scrollToTopOn]);
 
     return (

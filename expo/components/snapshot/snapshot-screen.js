@@ -5,6 +5,7 @@ import { useRecalls } from '../../queries/safety.js';
 import { useMarketValue } from '../../queries/valuations.js';
 import { useVehicle } from '../../queries/vehicle.js';
 import { Badge } from '../design-system/badge.js';
+import { BelowTheFold } from '../design-system/below-the-fold.js';
 import { Button } from '../design-system/button.js';
 import { ErrorNotice } from '../design-system/error-notice.js';
 import { Notice } from '../design-system/notice.js';
@@ -83,19 +84,23 @@ export function SnapshotScreen({ car }) {
             {recalls.value?.recalls.length > 0 ? (
                 <RecallListCard recalls={recalls.value.recalls} />
             ) : null}
-            <StandingCard
-                car={car}
-                vehicle={vehicle}
-                recalls={recalls}
-                priceObstacle={priceObstacle}
-            />
-            <ToolsCard car={car} priceObstacle={priceObstacle} />
-            <SpecsCard decode={decode} />
-            {vehicle ? (
-                <SafetyEquipmentCard equipment={vehicle.safetyEquipment} />
-            ) : null}
-            {car.entry ? <SavedCards car={car} /> : null}
-            <Footnote className="text-center">{INSPECTION_DISCLAIMER}</Footnote>
+            <BelowTheFold>
+                <StandingCard
+                    car={car}
+                    vehicle={vehicle}
+                    recalls={recalls}
+                    priceObstacle={priceObstacle}
+                />
+                <ToolsCard car={car} priceObstacle={priceObstacle} />
+                <SpecsCard decode={decode} />
+                {vehicle ? (
+                    <SafetyEquipmentCard equipment={vehicle.safetyEquipment} />
+                ) : null}
+                {car.entry ? <SavedCards car={car} /> : null}
+                <Footnote className="text-center">
+                    {INSPECTION_DISCLAIMER}
+                </Footnote>
+            </BelowTheFold>
         </Screen>
     );
 }

@@ -1,8 +1,21 @@
 import { formatVinEnding } from '../../lib/format/car-name.js';
 import { nameCar } from '../../lib/garage/search-cars.js';
+import { usePrefetchCar } from '../../queries/car.js';
 import { Card } from '../design-system/card.js';
 import { Divided } from '../design-system/divided.js';
 import { Row } from '../design-system/row.js';
+
+export function CarOption({ car, ...props }) {
+    usePrefetchCar(car.vin);
+
+    return (
+        <Row
+            title={nameCar(car)}
+            detail={formatVinEnding(car.vin)}
+            {...props}
+        />
+    );
+}
 
 /** Cars to choose from, by name and VIN ending. */
 export function CarListCard({ title, icon, cars, onChoose }) {
@@ -10,11 +23,10 @@ export function CarListCard({ title, icon, cars, onChoose }) {
         <Card title={title}>
             <Divided>
                 {cars.map((car) => (
-                    <Row
+                    <CarOption
                         key={car.vin}
                         icon={icon}
-                        title={nameCar(car)}
-                        detail={formatVinEnding(car.vin)}
+                        car={car}
                         onPress={() => onChoose(car.vin)}
                     />
                 ))}

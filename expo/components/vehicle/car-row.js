@@ -5,6 +5,7 @@ import { formatDay } from '../../lib/format/dates.js';
 import { formatCount, formatDollars } from '../../lib/format/numbers.js';
 import { joinKnown } from '../../lib/format/text.js';
 import { nameCar } from '../../lib/garage/search-cars.js';
+import { usePrefetchCar } from '../../queries/car.js';
 import { Badge } from '../design-system/badge.js';
 import { Icon } from '../design-system/icon.js';
 import { Footnote, Text } from '../design-system/text.js';
@@ -46,6 +47,8 @@ function ReportBadges({ car: { report, dashMiles, unlockStatus } }) {
 
 /** One car of the Garage's list. */
 export function CarRow({ car, onPress, ...props }) {
+    usePrefetchCar(car.vin);
+
     return (
         <Pressable
             role="button"

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { readTypedVin } from '../../lib/vin/read-vin.js';
+import { usePrefetchCar } from '../../queries/car.js';
 import { VinField } from '../capture/vin-field.js';
 import { Button } from '../design-system/button.js';
 import { Screen } from '../root/screen.js';
@@ -17,6 +18,8 @@ export function ConfirmVinScreen({
     const [text, setText] = useState(initialText);
     const { vin } = readTypedVin(text);
     const confirm = () => vin && replace('Snapshot', { vin });
+
+    usePrefetchCar(vin);
 
     return (
         <Screen

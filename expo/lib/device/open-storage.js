@@ -9,17 +9,19 @@ import { createId } from './create-id.js';
 export async function openStorage({ photoFiles }) {
     const connection = await openDatabaseAsync('lotlamp.db');
 
+    const statements = new Map();
+
     // Drizzle's own Expo driver is synchronous, and would hold up the screen for every query.
     async function runStatement(sql, params) {
-        const statement = await connection.prepareAsync(sql);
-
-        try {
-            return await (
-                await statement.executeForRawResultAsync(params)
-            ).getAllAsync();
-        } finally {
-            await statement.finalizeAsync();
+        if (!statements.has(sql)) {
+            statements.set(sql, await connection.prepareAsync(sql));
         }
+
+        const result = await statements
+            .get(sql)
+            .executeForRawResultAsync(params);
+
+        return result.getAllAsync();
     }
 
     const database = await createDatabase({

@@ -8,6 +8,10 @@ const TIMESTAMP_PREFIX = 'fetched-at:';
 const RECENT_LOOKUPS_SHOWN = 8;
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 
+function timestampKey({ subject, topic }) {
+    return `${TIMESTAMP_PREFIX}${subject}:${topic}`;
+}
+
 /** A timestamp from the future means that the clock was changed, and proves no freshness. */
 export function isExpired({ fetchedAt, lifetimeMs, now }) {
     return (
@@ -18,35 +22,42 @@ export function isExpired({ fetchedAt, lifetimeMs, now }) {
 /** Everything that Clear cache may take. Values live in SQLite, their timestamps in the key-value store. */
 export function createCacheStore({ database, keyValue }) {
     return {
-        async read(key) {
-            const [row, timestamp] = await Promise.all([
-                database.read((db) =>
-                    db
-                        .select()
-                        .from(cachedLookups)
-                        .where(eq(cachedLookups.key, key))
-                        .get(),
-                ),
-                keyValue.getItem(TIMESTAMP_PREFIX + key),
+        /** Every entry about a subject, such as a VIN, by topic. */
+        async read(subject) {
+            const rows = await database.read((db) =>
+                db
+                    .select()
+                    .from(cachedLookups)
+                    .where(eq(cachedLookups.subject, subject)),
+            );
+            const timestamps = await Promise.all(
+                rows.map((row) => keyValue.getItem(timestampKey(row))),
+            );
+            const entries = rows.map(({ topic, value }, index) => [
+                topic,
+                { value, fetchedAt: Number(timestamps[index]) },
             ]);
 
-            return row && timestamp
-                ? { value: row.value, fetchedAt: Number(timestamp) }
-                : null;
+            return Object.fromEntries(
+                entries.filter((_, index) => timestamps[index]),
+            );
         },
 
         // The timestamp goes last, so a crash between the two can only make a value look older.
-        async write(key, { value, fetchedAt }) {
+        async write({ subject, topic }, { value, fetchedAt }) {
             await database.write((db) =>
                 db
                     .insert(cachedLookups)
-                    .values({ key, value })
+                    .values({ subject, topic, value })
                     .onConflictDoUpdate({
-                        target: cachedLookups.key,
+                        target: [cachedLookups.subject, cachedLookups.topic],
                         set: { value },
                     }),
             );
-            await keyValue.setItem(TIMESTAMP_PREFIX + key, String(fetchedAt));
+            await keyValue.setItem(
+                timestampKey({ subject, topic }),
+                String(fetchedAt),
+            );
         },
 
         listRecentLookups() {

@@ -1,6 +1,9 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 import { rethrowAs } from '../errors/app-error.js';
+import * as schema from './schema.js';
+
+const CONFIG = { schema, casing: 'snake_case' };
 
 /** `runStatement(sql, params)` resolves to the rows, each an array of values. */
 export async function createDatabase({ runStatement, migrate }) {
@@ -10,9 +13,9 @@ export async function createDatabase({ runStatement, migrate }) {
 
             return { rows: method === 'get' ? rows[0] : rows };
         },
-        // Drizzle reads `casing` only from its third argument.
-        undefined,
-        { casing: 'snake_case' },
+        // Without a batch callback, Drizzle reads `schema` from the second argument and `casing` from the third.
+        CONFIG,
+        CONFIG,
     );
     // There is one connection, so a statement sent during another's transaction would share its fate.
     const inTurn = pLimit(1);

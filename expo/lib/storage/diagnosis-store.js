@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { diagnoses } from './schema.js';
 import { withSavedPhoto } from './with-saved-photo.js';
 
@@ -9,32 +9,20 @@ export function createDiagnosisStore({
     photoFiles,
 }) {
     return {
-        list(vin) {
-            return database.read((db) =>
-                db
-                    .select()
-                    .from(diagnoses)
-                    .where(eq(diagnoses.vin, vin))
-                    .orderBy(desc(diagnoses.createdAt)),
-            );
-        },
-
         attach(vin, { kind, image, answer }) {
             return withSavedPhoto(
                 { photoFiles, createId, image },
                 (photoName) =>
                     database.write(async (db) => {
                         await ensureInGarage(db, vin);
-                        await db
-                            .insert(diagnoses)
-                            .values({
-                                ...answer,
-                                id: createId(),
-                                vin,
-                                kind,
-                                photoName,
-                                createdAt: Date.now(),
-                            });
+                        await db.insert(diagnoses).values({
+                            ...answer,
+                            id: createId(),
+                            vin,
+                            kind,
+                            photoName,
+                            createdAt: Date.now(),
+                        });
                     }),
             );
         },

@@ -8,6 +8,48 @@ import {
     unlocks,
 } from './schema.js';
 
+const BELONGINGS = {
+    reports: true,
+    findings: true,
+    priceChecks: true,
+    costEstimates: true,
+    diagnoses: true,
+    answers: true,
+};
+
+function newestFirst(rows = []) {
+    return rows.sort((one, other) => other.createdAt - one.createdAt);
+}
+
+function toCar({ vin, unlock, row }) {
+    const {
+        reports,
+        findings = [],
+        priceChecks,
+        costEstimates,
+        diagnoses,
+        answers = [],
+        ...entry
+    } = { ...row };
+
+    return {
+        vin,
+        unlock,
+        entry: row && entry,
+        report: reports?.[0]?.report,
+        // Findings are known by their words, so one whose facts change comes back ticked.
+        untickedFindings: findings
+            .filter(({ included }) => !included)
+            .map(({ text }) => text),
+        priceChecks: newestFirst(priceChecks),
+        costEstimate: costEstimates?.[0],
+        diagnoses: newestFirst(diagnoses),
+        answers: Object.fromEntries(
+            answers.map((answer) => [answer.checkId, answer]),
+        ),
+    };
+}
+
 /** Saving anything about a car adds it to the Garage, under the name of its last lookup. */
 export async function insertEntryIfMissing(db, { id, vin }) {
     const { year, make, model } = recentLookups;
@@ -50,13 +92,19 @@ export function createGarageStore({ database, ensureInGarage, photoFiles }) {
             );
         },
 
-        find(vin) {
-            return database.read((db) =>
-                db
-                    .select()
-                    .from(garageEntries)
-                    .where(eq(garageEntries.vin, vin))
-                    .get(),
+        /** Everything that is stored about one car, whether or not it is in the Garage. */
+        readCar(vin) {
+            return database.read(async (db) =>
+                toCar({
+                    vin,
+                    unlock: await db.query.unlocks.findFirst({
+                        where: eq(unlocks.vin, vin),
+                    }),
+                    row: await db.query.garageEntries.findFirst({
+                        where: eq(garageEntries.vin, vin),
+                        with: BELONGINGS,
+                    }),
+                }),
             );
         },
 

@@ -37,14 +37,6 @@ export function createInspectionStore({
     return {
         saveAnswer,
 
-        async readAnswers(vin) {
-            const rows = await database.read((db) =>
-                db.select().from(answers).where(eq(answers.vin, vin)),
-            );
-
-            return Object.fromEntries(rows.map((row) => [row.checkId, row]));
-        },
-
         savePhoto(vin, { checkId, image }) {
             return withSavedPhoto(
                 { photoFiles, createId, image },

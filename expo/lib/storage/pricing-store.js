@@ -1,19 +1,8 @@
-import { desc, eq, sql } from 'drizzle-orm';
 import { updateEntry } from './garage-store.js';
 import { costEstimates, priceChecks } from './schema.js';
 
 export function createPricingStore({ database, ensureInGarage, createId }) {
     return {
-        listPriceChecks(vin) {
-            return database.read((db) =>
-                db
-                    .select()
-                    .from(priceChecks)
-                    .where(eq(priceChecks.vin, vin))
-                    .orderBy(desc(sql`rowid`)),
-            );
-        },
-
         savePriceCheck(vin, check) {
             return database.write(async (db) => {
                 await ensureInGarage(db, vin);
@@ -25,16 +14,6 @@ export function createPricingStore({ database, ensureInGarage, createId }) {
                     createdAt: Date.now(),
                 });
             });
-        },
-
-        findCostEstimate(vin) {
-            return database.read((db) =>
-                db
-                    .select()
-                    .from(costEstimates)
-                    .where(eq(costEstimates.vin, vin))
-                    .get(),
-            );
         },
 
         saveCostEstimate(vin, { assumptions, estimate }) {

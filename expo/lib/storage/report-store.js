@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { findings, reports } from './schema.js';
 
 export function createReportStore({ database, ensureInGarage }) {
@@ -22,23 +22,6 @@ export function createReportStore({ database, ensureInGarage }) {
                         set: { report },
                     });
             });
-        },
-
-        /** Findings are known by their words, so one whose facts change comes back ticked. */
-        async listUntickedFindings(vin) {
-            const rows = await database.read((db) =>
-                db
-                    .select()
-                    .from(findings)
-                    .where(
-                        and(
-                            eq(findings.vin, vin),
-                            eq(findings.included, false),
-                        ),
-                    ),
-            );
-
-            return rows.map((row) => row.text);
         },
 
         saveFinding(vin, { category, text, status, included }) {

@@ -1,3 +1,4 @@
+import { relations } from 'drizzle-orm';
 import {
     index,
     integer,
@@ -99,6 +100,30 @@ export const inspectionAnswers = sqliteTable(
     (table) => [primaryKey({ columns: [table.vin, table.checkId] })],
 );
 
+const belongsToCar = (table) =>
+    relations(table, ({ one }) => ({
+        car: one(garageEntries, {
+            fields: [table.vin],
+            references: [garageEntries.vin],
+        }),
+    }));
+
+export const reportRelations = belongsToCar(reports);
+export const findingRelations = belongsToCar(findings);
+export const priceCheckRelations = belongsToCar(priceChecks);
+export const costEstimateRelations = belongsToCar(costEstimates);
+export const diagnosisRelations = belongsToCar(diagnoses);
+export const answerRelations = belongsToCar(inspectionAnswers);
+
+export const carRelations = relations(garageEntries, ({ many }) => ({
+    reports: many(reports),
+    findings: many(findings),
+    priceChecks: many(priceChecks),
+    costEstimates: many(costEstimates),
+    diagnoses: many(diagnoses),
+    answers: many(inspectionAnswers),
+}));
+
 // Unlocks and intents outlive the Garage entry: deleting a car never loses a payment.
 export const unlocks = sqliteTable('unlocks', {
     vin: text().primaryKey(),
@@ -117,10 +142,11 @@ export const purchaseIntents = sqliteTable('purchase_intents', {
     vin: text().notNull(),
 });
 
-export const cachedLookups = sqliteTable('cached_lookups', {
-    key: text().primaryKey(),
-    value: json(),
-});
+export const cachedLookups = sqliteTable(
+    'cached_lookups',
+    { subject: text().notNull(), topic: text().notNull(), value: json() },
+    (table) => [primaryKey({ columns: [table.subject, table.topic] })],
+);
 
 export const recentLookups = sqliteTable('recent_lookups', {
     vin: text().primaryKey(),

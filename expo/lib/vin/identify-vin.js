@@ -4,6 +4,7 @@ const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 const FIRST_CODED_YEAR = 1980;
 
 let loadedTable;
+const parsedSpans = new Map();
 const compiledSchemas = new Map();
 
 function getTable() {
@@ -43,6 +44,26 @@ function getSchema(reference) {
     return compiledSchemas.get(reference);
 }
 
+/** The years in which a maker used each of its schemas. */
+function getSpans(makerCode) {
+    if (!parsedSpans.has(makerCode)) {
+        const spans = getTable()
+            .makers[makerCode]?.split(';')
+            .map((span) => span.split(' '));
+
+        parsedSpans.set(
+            makerCode,
+            spans?.map(([from, to, reference]) => ({
+                from: Number(from),
+                to: Number(to),
+                reference,
+            })),
+        );
+    }
+
+    return parsedSpans.get(makerCode);
+}
+
 function makerCodeOf(vin) {
     // Small makers share a prefix ending in 9, and continue at position 12.
     return vin.slice(0, 3) + (vin[2] === '9' ? vin.slice(11, 14) : '');
@@ -64,8 +85,8 @@ function findNames(vin, year, spans) {
     const descriptor = vin.slice(3, 8) + vin.slice(9);
 
     return spans
-        .filter(([from, to]) => Number(from) <= year && year <= Number(to))
-        .flatMap(([, , reference]) => getSchema(reference))
+        .filter(({ from, to }) => from <= year && year <= to)
+        .flatMap(({ reference }) => getSchema(reference))
         .filter(({ pattern }) => pattern.test(descriptor))
         .map(({ name }) => name.split('|'))
         .map(([make, model]) => ({ year, make, model }));
@@ -81,9 +102,7 @@ export function hasRegisteredMaker(vin) {
 
 /** Names a car without the network. Whatever its matches disagree on stays null. */
 export function identifyVin(vin) {
-    const spans = getTable()
-        .makers[makerCodeOf(vin)]?.split(';')
-        .map((span) => span.split(' '));
+    const spans = getSpans(makerCodeOf(vin));
 
     if (!spans || !hasYearCode(vin)) {
         return null;

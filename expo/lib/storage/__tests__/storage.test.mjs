@@ -56,6 +56,34 @@ function tablesHolding({ sqlite }, vin) {
     );
 }
 
+test('a car reads back with all that belongs to it', async () => {
+    const phone = await openPhoneStorage();
+
+    await storeEverything(phone, lexus);
+    await storeEverything(phone, civic);
+
+    const car = await phone.storage.garage.readCar(civic.vin);
+
+    assert.deepEqual(
+        [
+            car.report,
+            car.untickedFindings,
+            car.costEstimate.estimate,
+            car.unlock.proof,
+        ],
+        [reportOf(civic), ['A finding'], {}, 'proof'],
+    );
+    assert.deepEqual(
+        [
+            car.entry.askingPrice,
+            car.priceChecks.length,
+            car.diagnoses[0].costLow,
+            car.answers.paint.note,
+        ],
+        [9000, 1, 450, 'A note'],
+    );
+});
+
 test('deleting a car leaves only its unlock, and spares other cars', async () => {
     const phone = await openPhoneStorage();
 
@@ -78,15 +106,20 @@ test('Clear cache spares the Garage, its names, reports, unlocks and settings', 
 
     await storeEverything(phone, civic);
     await settings.setPhotoConsent(true);
-    await cache.write('key', { value: [], fetchedAt: 5 });
-    assert.deepEqual(await cache.read('key'), { value: [], fetchedAt: 5 });
+    await cache.write(
+        { subject: civic.vin, topic: 'recalls' },
+        { value: [], fetchedAt: 5 },
+    );
+    assert.deepEqual(await cache.read(civic.vin), {
+        recalls: { value: [], fetchedAt: 5 },
+    });
     await cache.clear();
 
     const [{ model, report, unlockStatus }] = await garage.list();
 
     assert.deepEqual(
-        [await cache.read('key'), await cache.listRecentLookups()],
-        [null, []],
+        [await cache.read(civic.vin), await cache.listRecentLookups()],
+        [{}, []],
     );
     assert.deepEqual(
         [model, report, unlockStatus, await settings.hasPhotoConsent()],
@@ -127,7 +160,7 @@ test('a failed save leaves no row or file, and does not take a neighbour with it
 
 test('an answer keeps its other fields, and a replaced photo loses its file', async () => {
     const {
-        storage: { inspections },
+        storage: { inspections, garage },
         photos,
     } = await openPhoneStorage();
 
@@ -141,7 +174,7 @@ test('an answer keeps its other fields, and a replaced photo loses its file', as
         image: 'second',
     });
 
-    const { rust } = await inspections.readAnswers(civic.vin);
+    const { rust } = (await garage.readCar(civic.vin)).answers;
 
     assert.deepEqual(
         [rust.result, [...photos]],

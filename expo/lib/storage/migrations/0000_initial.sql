@@ -1,6 +1,8 @@
 CREATE TABLE `cached_lookups` (
-	`key` text PRIMARY KEY NOT NULL,
-	`value` text NOT NULL
+	`subject` text NOT NULL,
+	`topic` text NOT NULL,
+	`value` text NOT NULL,
+	PRIMARY KEY(`subject`, `topic`)
 );
 --> statement-breakpoint
 CREATE TABLE `cost_estimates` (
