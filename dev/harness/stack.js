@@ -16,7 +16,12 @@ export const PHONE = {
 export async function startStack() {
     const folder = mkdtempSync(join(tmpdir(), 'lotlamp-camera-'));
     const cameraFile = join(folder, 'view.mjpeg');
-    const showCamera = (jpeg) => writeFileSync(cameraFile, jpeg);
+
+    // Chromium maps the file into memory, so it is replaced rather than rewritten under a running camera.
+    function showCamera(jpeg) {
+        rmSync(cameraFile, { force: true });
+        writeFileSync(cameraFile, jpeg);
+    }
 
     showCamera(await drawDentedDoor());
 

@@ -51,6 +51,12 @@ function Launch({ services, children }) {
 export function App({ services, children }) {
     const [queryClient] = useState(() => createQueryClient(services));
 
+    function handleCrash(error) {
+        // A crash in the first render would otherwise stay hidden behind the splash.
+        hideSplash();
+        services.crashReporter.notify(error);
+    }
+
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
@@ -58,9 +64,7 @@ export function App({ services, children }) {
                 <View className="flex-1 items-center bg-page">
                     <View className="w-full max-w-column flex-1 overflow-hidden">
                         <ErrorBoundary
-                            onError={(error) =>
-                                services.crashReporter.notify(error)
-                            }
+                            onError={handleCrash}
                             fallbackRender={({ resetErrorBoundary }) => (
                                 <ErrorScreen
                                     title="Something went wrong"

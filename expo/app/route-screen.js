@@ -9,6 +9,7 @@ import { Screen } from '../components/root/screen.js';
 import { useCache } from '../queries/cache.js';
 import { useCar } from '../queries/car.js';
 import { ROUTES } from './routes.js';
+import { useAndroidBack } from './use-android-back.js';
 
 function CarRoute({ vin, screen: CarScreen }) {
     const { data: car, error, refetch } = useCar(vin);
@@ -47,6 +48,8 @@ const RouteContent = memo(function RouteContent({ name, linkedVin }) {
 
 export function RouteScreen({ route: { name, params } }) {
     const isFocused = useIsFocused();
+
+    useAndroidBack();
 
     // A screen that is only hidden would keep its keyboard. This runs before the next screen's field takes focus.
     useLayoutEffect(

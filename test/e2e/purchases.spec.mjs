@@ -142,7 +142,7 @@ test('nothing is sold without records or while the reseller is down', async ({
     standIns.answer('/query', 500, '');
     await buyer.startPurchase(european);
     await buyer.tap('The VIN is right', buyer.sheet);
-    await expect(buyer.text("Couldn't start the purchase")).toBeVisible();
+    await expect(buyer.text("Couldn't complete the purchase")).toBeVisible();
     expect(await countCharges(buyer)).toBe(0);
 });
 

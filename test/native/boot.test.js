@@ -76,5 +76,13 @@ test('the production entry boots offline and without a store, and draws its scre
     await see('Ownership timeline');
     await tap('Seller Summary');
     await see(/selected findings/);
+    await tap('Show');
+    fireEvent.press(await screen.findByLabelText('Close'));
+    fireEvent.press(screen.getByLabelText('Back'));
+    await tap('Cost to Own');
+    await see('Assumptions');
+    fireEvent.press(screen.getByLabelText('Back'));
+    await tap('Walk-around');
+    await see('VIN on the dash');
     expect(send).not.toHaveBeenCalled();
 });

@@ -109,14 +109,14 @@ export function Viewfinder({
                 contentContainerClassName="grow"
                 bounces={false}
             >
-                <View className="grow bg-night/80">{header}</View>
+                <View className="grow bg-shade/70">{header}</View>
                 <View className="h-44 flex-row">
-                    <View className="w-4 bg-night/80" />
+                    <View className="w-4 bg-shade/70" />
                     <View className="flex-1 border-[3px] border-lamp" />
-                    <View className="w-4 bg-night/80" />
+                    <View className="w-4 bg-shade/70" />
                 </View>
                 <View
-                    className="grow justify-between gap-4 bg-night/80 p-4"
+                    className="grow justify-between gap-4 bg-shade/70 p-4"
                     style={{ paddingBottom: insets.bottom + 16 }}
                 >
                     <View aria-live="polite" className="gap-1">

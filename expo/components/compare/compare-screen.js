@@ -10,6 +10,7 @@ import { Checkbox } from '../design-system/checkbox.js';
 import { Divided } from '../design-system/divided.js';
 import { EmptyState } from '../design-system/empty-state.js';
 import { Footnote, Text } from '../design-system/text.js';
+import { useIsTextLarge } from '../design-system/use-is-text-large.js';
 import { Screen } from '../root/screen.js';
 import { FindCarButtons } from '../vehicle/find-car-buttons.js';
 import { GarageState } from '../vehicle/garage-state.js';
@@ -38,11 +39,11 @@ const ROWS = [
     standingRow('walkAround'),
 ];
 
-function Column({ entry, cell: Cell, topic }) {
+function Column({ entry, cell: Cell, topic, isStacked }) {
     const { data: car, error } = useCar(entry.vin);
 
     return (
-        <View accessible className="flex-1 gap-1">
+        <View accessible className={isStacked ? 'gap-1' : 'flex-1 gap-1'}>
             <Text
                 variant="caption"
                 tone="muted"
@@ -93,6 +94,7 @@ function Comparison({ cars }) {
     const [vins, setVins] = useState(() =>
         cars.slice(0, 2).map(({ vin }) => vin),
     );
+    const isStacked = useIsTextLarge();
     const chosen = cars.filter(({ vin }) => vins.includes(vin));
 
     return (
@@ -106,11 +108,16 @@ function Comparison({ cars }) {
                 ? null
                 : ROWS.map(({ title, ...row }) => (
                       <Card key={title} title={title}>
-                          <View className="flex-row gap-2.5">
+                          <View
+                              className={
+                                  isStacked ? 'gap-5' : 'flex-row gap-2.5'
+                              }
+                          >
                               {chosen.map((entry) => (
                                   <Column
                                       key={entry.vin}
                                       entry={entry}
+                                      isStacked={isStacked}
                                       {...row}
                                   />
                               ))}

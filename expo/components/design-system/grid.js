@@ -1,14 +1,10 @@
 import { Children } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-
-const LARGE_TEXT_SCALE = 1.4;
+import { View } from 'react-native';
+import { useIsTextLarge } from './use-is-text-large.js';
 
 /** Two columns, or one when the system's text is large. */
 export function Grid({ children }) {
-    const width =
-        useWindowDimensions().fontScale >= LARGE_TEXT_SCALE
-            ? 'w-full'
-            : 'w-1/2';
+    const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
 
     return (
         <View className="-m-1.5 flex-row flex-wrap">

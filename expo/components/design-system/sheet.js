@@ -28,7 +28,7 @@ export function Sheet({ title, onClose, children }) {
         <FullScreenModal
             label={title}
             onClose={onClose}
-            className="bg-night/70"
+            className="bg-shade/70"
         >
             <Pressable
                 role="button"

@@ -14,7 +14,13 @@ const VARIANTS = {
 };
 
 // Type that is large already grows less with the system's text size, as the platforms' own does.
-const MAX_SCALES = { title: 1.4, figure: 1.4, plate: 1.3, headline: 1.6 };
+const MAX_SCALES = {
+    title: 1.4,
+    figure: 1.4,
+    plate: 1.15,
+    headline: 1.6,
+    heading: 1.7,
+};
 
 const TONES = {
     ink: 'text-ink',

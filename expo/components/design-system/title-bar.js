@@ -13,6 +13,7 @@ export function TitleBar({ title, tone, button, aside }) {
                 tone={tone}
                 className="flex-1"
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
             >
                 {title}
             </Text>

@@ -37,8 +37,9 @@ export const THEMES = {
     },
 };
 
-/** The mark's colours, the same in both themes: icon, splash, scan card and camera. */
+/** The same in both themes: the mark's colours, and the shade behind a sheet or around the scanner's frame. */
 export const MARK_COLORS = {
+    shade: '#03080A',
     lamp: '#FFC53D',
     night: '#0A2A36',
     'night-ink': '#FFFFFF',

@@ -16,6 +16,31 @@ import { useCarSearch } from '../vehicle/use-car-search.js';
 import { EMPTY_GARAGE } from '../vehicle/wording.js';
 import { SwipeableCarRow } from './swipeable-car-row.js';
 
+function GarageTools() {
+    const { navigate } = useNavigation();
+
+    return (
+        <View className="flex-row flex-wrap gap-2">
+            <Button
+                variant="secondary"
+                icon="compare"
+                className="grow"
+                onPress={() => navigate('Compare')}
+            >
+                Compare
+            </Button>
+            <Button
+                variant="secondary"
+                icon="cost"
+                className="grow"
+                onPress={() => navigate('ChooseCostCar')}
+            >
+                Cost to Own
+            </Button>
+        </View>
+    );
+}
+
 function CarList({ cars, onDelete }) {
     const { matches, fieldProps } = useCarSearch(cars);
     // The field answers each keystroke at once, and the rows follow.
@@ -46,6 +71,7 @@ function CarList({ cars, onDelete }) {
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
                 contentContainerClassName="gap-3 py-3"
+                ListHeaderComponent={GarageTools}
                 ListEmptyComponent={
                     <EmptyState
                         icon="car"
@@ -58,27 +84,12 @@ function CarList({ cars, onDelete }) {
 }
 
 export function GarageScreen() {
-    const { navigate } = useNavigation();
     const garage = useGarage();
     const [doomed, setDoomed] = useState(null);
     const closeSheet = () => setDoomed(null);
 
     return (
-        <Screen
-            title="Garage"
-            hasOwnList
-            aside={
-                garage.data?.length > 1 ? (
-                    <Button
-                        variant="ghost"
-                        icon="compare"
-                        onPress={() => navigate('Compare')}
-                    >
-                        Compare
-                    </Button>
-                ) : null
-            }
-        >
+        <Screen title="Garage" hasOwnList>
             <View className="flex-1 px-4 pt-2">
                 <GarageState garage={garage}>
                     {(cars) =>

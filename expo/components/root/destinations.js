@@ -9,7 +9,7 @@ export const TOOLS = [
         route: 'Diagnose',
         title: 'Diagnose Photo',
         icon: 'camera',
-        detail: 'A dent or a dash lamp',
+        detail: 'A dent or dash lamp',
     },
     {
         route: 'Obd',

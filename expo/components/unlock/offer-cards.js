@@ -15,7 +15,7 @@ const CONTENTS = [
         'Salvage, flood and other brands, total loss, theft and liens',
     ],
     ['odometer', 'Odometer', 'Recorded readings, checked for a rollback'],
-    ['damage', 'Accidents/Damage', 'Reported crashes and salvage auctions'],
+    ['damage', 'Accidents and damage', 'Reported crashes and salvage auctions'],
     ['recent', 'Ownership timeline', 'When and where each title was issued'],
 ];
 

@@ -40,7 +40,7 @@ function PaymentResult({ payment: { data, error }, isPaidFor }) {
             title={
                 isPaidFor
                     ? "Couldn't check the payment"
-                    : "Couldn't start the purchase"
+                    : "Couldn't complete the purchase"
             }
             error={error}
         />

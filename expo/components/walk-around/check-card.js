@@ -72,7 +72,7 @@ export const CheckCard = memo(function CheckCard({ vin, check, answer }) {
             <Choice
                 label={check.title}
                 options={RESULTS}
-                value={answer?.result}
+                value={save.isPending ? save.variables.result : answer?.result}
                 onChange={(result) =>
                     save.mutate({ checkId: check.id, result })
                 }

@@ -13,6 +13,7 @@ import { Notice } from '../design-system/notice.js';
 import { Footnote, Text } from '../design-system/text.js';
 import { Screen } from '../root/screen.js';
 import { CarHeading } from '../vehicle/car-heading.js';
+import { UrgentRecallNotices } from '../vehicle/urgent-recall-notices.js';
 import { CheckCard } from './check-card.js';
 import { VinMatchCard } from './vin-match-card.js';
 import { ShareConcernsButton, WalkAroundReview } from './walk-around-review.js';
@@ -31,10 +32,11 @@ function findStageToResume(stages, answers) {
 
 export function WalkAroundScreen({ car }) {
     const { vin, answers } = car;
+    const recalls = useRecalls(car);
     const stages = planWalkAround({
         car,
         vehicle: useVehicle(car).value,
-        recalls: useRecalls(car),
+        recalls,
     });
     const [stageIndex, setStageIndex] = useState(() =>
         findStageToResume(stages, answers),
@@ -48,6 +50,7 @@ export function WalkAroundScreen({ car }) {
             {stageIndex > 0 ? (
                 <Button
                     variant="secondary"
+                    className="grow"
                     onPress={() => setStageIndex(stageIndex - 1)}
                 >
                     Previous
@@ -80,6 +83,7 @@ export function WalkAroundScreen({ car }) {
                 ) : null
             }
         >
+            <UrgentRecallNotices recalls={recalls} />
             <CarHeading car={car} isCompact />
             <View className="gap-1.5">
                 <Bar share={answered / total} />

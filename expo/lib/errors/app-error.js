@@ -2,7 +2,10 @@ const SENTENCES = {
     nhtsa_unavailable: "NHTSA isn't answering.",
     nhtsa_busy: 'NHTSA is turning requests away. Try again in a minute.',
     nhtsa_unreadable: "NHTSA sent a reply that Lotlamp couldn't read.",
-    relay_unavailable: "Lotlamp's server isn't answering.",
+    nhtsa_unreachable:
+        "NHTSA couldn't be reached. Connect to fetch vehicle data.",
+    relay_unavailable:
+        "Lotlamp's server couldn't be reached. Check your connection.",
     database_unavailable: "Lotlamp's server is busy. Try again in a minute.",
     provider_unavailable: "The data provider isn't answering.",
     budget_spent:

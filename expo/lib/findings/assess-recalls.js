@@ -9,10 +9,13 @@ export function assessRecalls({ value, fetchedAt, isStale }) {
 
     if (value.recalls.length > 0) {
         const count = formatCount(value.recalls.length, 'recall');
+        const warning = value.recalls.some(({ doNotDrive }) => doNotDrive)
+            ? ', with a do-not-drive warning'
+            : '';
 
         return {
             status: 'flag',
-            summary: `${value.gap ? `At least ${count}` : count} for this model year.`,
+            summary: `${value.gap ? `At least ${count}` : count} for this model year${warning}.`,
         };
     }
 

@@ -3,7 +3,7 @@ import { joinKnown } from '../format/text.js';
 import { assessRecalls } from './assess-recalls.js';
 import { assessReport } from './assess-report.js';
 
-const FLAGS_IN_A_FINDING = 2;
+const FLAGS_IN_A_FINDING = 3;
 const CLAIM_KINDS = ['theft', 'lien'];
 
 function flagged(category, flags) {
@@ -21,10 +21,13 @@ function flagged(category, flags) {
         : {
               category,
               status: 'flag',
-              text: joinKnown([
-                  ...texts,
-                  more > 0 && `${formatCount(more, 'more record')}.`,
-              ]),
+              text: joinKnown(
+                  [
+                      ...texts,
+                      more > 0 && `${formatCount(more, 'more record')}.`,
+                  ],
+                  '\n',
+              ),
           };
 }
 

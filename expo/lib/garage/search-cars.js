@@ -25,18 +25,12 @@ function fold(text) {
 
 /** Returns a search that keeps the cars whose name, VIN, price or note holds every word of a query. */
 export function createCarSearch(cars) {
-    let texts;
+    const texts = cars.map((car) =>
+        fold([nameCar(car), car.vin, car.askingPrice, car.note].join(' ')),
+    );
 
     return (query) => {
-        const words = fold(query).split(/\s+/).filter(Boolean);
-
-        if (words.length === 0) {
-            return cars;
-        }
-
-        texts ??= cars.map((car) =>
-            fold([nameCar(car), car.vin, car.askingPrice, car.note].join(' ')),
-        );
+        const words = fold(query).split(/\s+/);
 
         return cars.filter((_, index) =>
             words.every((word) => texts[index].includes(word)),

@@ -52,7 +52,7 @@ export function createNhtsaClient({
         return readRows(
             await http
                 .get(url, { params })
-                .catch(rethrowAs('nhtsa_unavailable')),
+                .catch(rethrowAs('nhtsa_unreachable')),
             requiredField,
         );
     }

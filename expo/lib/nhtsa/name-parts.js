@@ -57,13 +57,17 @@ function listBadges(family, grade) {
     );
 }
 
-function listSeriesNames(model, grade) {
+/** BMW files by series and drive, MINI by engine line, and Porsche by trim. */
+function listMakersNames({ make, trim }, model, grade) {
     const series = grade.match(/\b(\d)-SERIES\b/);
     const line = grade
         .replace('JOHN COOPER WORKS', 'JCW')
         .match(/\b(COOPER( SE?)?|JCW)\b/);
 
     return [
+        make === 'PORSCHE' &&
+            trim &&
+            `${model} ${trim.split(' / ')[0].toUpperCase()}`,
         series && `${series[1]} SERIES`,
         grade.includes('XDRIVE') &&
             model.replace(/^(M?\d{3}L?)([ID])$/, '$1X$2'),
@@ -135,7 +139,7 @@ export function listNameParts(vehicle) {
         ...new Set([
             ...models,
             ...numbered,
-            ...listSeriesNames(model, grade),
+            ...listMakersNames(vehicle, model, grade),
             ...electrified,
         ]),
     ];

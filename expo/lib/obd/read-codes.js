@@ -4,7 +4,9 @@ export const MAX_CODES_TEXT_LENGTH = 10_000;
 export const MAX_CODES = 50;
 
 // "P 0301", "P-0301" and "P0 301" are one code.
-const SPLIT_CODE = /\b([PBCU])[ -]?([0-3O])[ -]?([0-9A-FO]{3})\b/g;
+const SPLIT_CODE = /\b([PBCU])[ -]?([0-3O])(?:[ -](?=\d))?([0-9A-FO]{3})\b/g;
+// Readers write "B1 S2" for bank 1, sensor 2.
+const BANK_AND_SENSOR = /\bB[12](S\d)?\b/g;
 // Newer readers add two characters for the kind of failure: P030100.
 const FAILURE_TYPE = /^(.{5})[0-9A-F]{2}$/;
 const ATTEMPT_AT_A_CODE = /^[PBCU](O+[A-F]*)?\d[0-9A-Z]*$/;
@@ -23,6 +25,7 @@ export function readCodes(text) {
         .toUpperCase()
         .replace(/[\u200B-\u200F]/g, '')
         .replace(SPLIT_CODE, '$1$2$3')
+        .replace(BANK_AND_SENSOR, '')
         .split(/[^0-9A-Z]+/)
         .map((word) =>
             isCode(word.slice(0, 5)) ? word.replace(FAILURE_TYPE, '$1') : word,

@@ -33,6 +33,14 @@ test('"No open recalls found." needs a fresh, complete and empty list', () => {
     assert.equal(assessRecalls({}).status, 'noData');
 });
 
+test('a do-not-drive recall is named wherever recalls are counted', () => {
+    assert.match(
+        assessRecalls({ value: { recalls: [{}, { doNotDrive: true }] } })
+            .summary,
+        /^2 recalls.*do-not-drive/,
+    );
+});
+
 test("the seller's findings are flagged first, then in order", () => {
     assert.deepEqual(
         outline(listSellerFindings({ report: reportOf(f250), recalls: {} })),
@@ -66,7 +74,7 @@ test('six findings have room for every kind of flag', () => {
         'recall flag',
         'ownership flag',
     ]);
-    assert.match(findings[1].text, /stolen.*Lien/);
+    assert.match(findings[1].text, /stolen.*\nLien/);
 });
 
 test("a dash that flags removes the odometer's pass, and is not shown", () => {

@@ -102,7 +102,7 @@ for (const [fault, status, body, code] of [
 test('a timeout is a failure', async () => {
     standIns.intercept('/recalls', () => new Promise(() => {}));
     await assert.rejects(search('recalls', civic), {
-        code: 'nhtsa_unavailable',
+        code: 'nhtsa_unreachable',
     });
 });
 

@@ -98,6 +98,10 @@ for (const [vehicle, own, others] of CASES) {
 }
 
 test('likely spellings are asked for even when the list lacks them', () => {
+    assert.deepEqual(
+        asked({ make: 'PORSCHE', model: 'Cayenne', trim: 'S' }, []),
+        ['CAYENNE', 'CAYENNE S'],
+    );
     assert.deepEqual(asked({ model: 'F-350' }, []), [
         'F-350',
         'F-350 SD',

@@ -52,7 +52,7 @@ test('codes are read as people and readers write them', () => {
     assert.deepEqual(readCodes(' p0301 ').codes, ['P0301']);
     assert.deepEqual(
         readCodes(
-            'Stored: P0420 (bank 1), p 0171\nPending: U-0100; P030100, P0420',
+            'Stored: P0420 (B1S2, B1 bad), p 0171\nPending: U-0100; P030100, P0420',
         ),
         {
             codes: ['P0420', 'P0171', 'U0100', 'P0301'],
