@@ -21,7 +21,8 @@ function rootVariables(theme) {
 }
 
 module.exports = {
-    darkMode: 'media',
+    // The theme follows the system through the variables below. With 'media', NativeWind throws in a dev browser.
+    darkMode: 'class',
     content: [path.join(__dirname, '{app,components}/**/*.js')],
     presets: [require('nativewind/preset')],
     theme: {

@@ -73,6 +73,24 @@ export const TOURS = {
         await look('snapshot-offline', 'Connect to fetch');
     },
 
+    async 'long names'({ buyer, look, stack: { standIns } }) {
+        const decode = {
+            ...i4.decode,
+            Make: 'MERCEDES-BENZ',
+            Model: 'EQS-Class Long-Wheelbase Sport Utility',
+            Trim: 'Premium / Exclusive / Pinnacle / Pinnacle with Executive Rear Seating',
+        };
+
+        standIns.answer('/DecodeVin', 200, { Results: [decode] });
+        await buyer.save(i4);
+        await look('long-snapshot', 'Pinnacle');
+        await buyer.save(civic);
+        await buyer.open('/garage');
+        await look('long-garage', '2 cars');
+        await buyer.tap('Compare');
+        await look('long-compare', 'Not entered');
+    },
+
     async buying({ buyer, look, stack: { standIns } }) {
         await buyer.open(`/vehicle/${wrangler.vin}/unlock`);
         await look('unlock', 'Buy for');

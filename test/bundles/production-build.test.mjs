@@ -46,9 +46,10 @@ test('the phone bundles have our fonts and themes, are within their size and hol
         );
 
         assert.deepEqual(
-            [...Object.values(FONTS), THEMES.dark.page.toLowerCase()].filter(
-                (token) => !styles.includes(token),
-            ),
+            [
+                ...Object.values(FONTS),
+                `dark:"${THEMES.dark.page.toLowerCase()}"`,
+            ].filter((token) => !styles.includes(token)),
             [],
         );
 

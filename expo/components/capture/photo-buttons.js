@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { choosePhoto } from '../../lib/device/choose-photo.js';
+import { ButtonRow } from '../design-system/button-row.js';
 import { Button } from '../design-system/button.js';
 
 /** `photo` is from `usePreparedPhoto`. `onPhoto` gets the image in base64. */
@@ -11,11 +11,10 @@ export function PhotoButtons({ photo, isPrimary = false, onPhoto }) {
         );
 
     return (
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
             <Button
                 variant="secondary"
                 icon="photo"
-                className="grow"
                 isBusy={photo.isPending}
                 onPress={() => choose('library')}
             >
@@ -24,12 +23,11 @@ export function PhotoButtons({ photo, isPrimary = false, onPhoto }) {
             <Button
                 variant={isPrimary ? 'primary' : 'secondary'}
                 icon="camera"
-                className="grow"
                 isBusy={photo.isPending}
                 onPress={() => choose('camera')}
             >
                 Take photo
             </Button>
-        </View>
+        </ButtonRow>
     );
 }

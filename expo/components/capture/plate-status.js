@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ButtonRow } from '../design-system/button-row.js';
 import { Button } from '../design-system/button.js';
 import { Card } from '../design-system/card.js';
 import { Notice } from '../design-system/notice.js';
@@ -19,18 +19,12 @@ export function PlateStatus({ plate, onEnterVin }) {
     return plate.failure ? (
         <Card>
             <Notice tone="caution" text={plate.failure} />
-            <View className="flex-row flex-wrap gap-2">
-                <Button
-                    variant="secondary"
-                    className="grow"
-                    onPress={plate.dismiss}
-                >
+            <ButtonRow>
+                <Button variant="secondary" onPress={plate.dismiss}>
                     Try again
                 </Button>
-                <Button className="grow" onPress={onEnterVin}>
-                    Enter VIN
-                </Button>
-            </View>
+                <Button onPress={onEnterVin}>Enter VIN</Button>
+            </ButtonRow>
         </Card>
     ) : null;
 }

@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 import { formatCount } from '../../lib/format/numbers.js';
 import { nameCar } from '../../lib/garage/search-cars.js';
 import { useGarage } from '../../queries/garage.js';
+import { ButtonRow } from '../design-system/button-row.js';
 import { Button } from '../design-system/button.js';
 import { EmptyState } from '../design-system/empty-state.js';
 import { Field } from '../design-system/field.js';
@@ -20,11 +21,10 @@ function GarageTools() {
     const { navigate } = useNavigation();
 
     return (
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
             <Button
                 variant="secondary"
                 icon="compare"
-                className="grow"
                 onPress={() => navigate('Compare')}
             >
                 Compare
@@ -32,12 +32,11 @@ function GarageTools() {
             <Button
                 variant="secondary"
                 icon="cost"
-                className="grow"
                 onPress={() => navigate('ChooseCostCar')}
             >
                 Cost to Own
             </Button>
-        </View>
+        </ButtonRow>
     );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { useGarage } from '../../queries/garage.js';
+import { ButtonRow } from '../design-system/button-row.js';
 import { Button } from '../design-system/button.js';
 import { Card } from '../design-system/card.js';
 import { EmptyState } from '../design-system/empty-state.js';
@@ -37,11 +38,10 @@ function ScanCard() {
                 </View>
                 <Mark size={84} />
             </View>
-            <View className="flex-row flex-wrap gap-2">
+            <ButtonRow>
                 <Button
                     variant="lamp"
                     icon="scan"
-                    className="grow"
                     onPress={() => navigate('Scan')}
                 >
                     Scan VIN
@@ -49,12 +49,11 @@ function ScanCard() {
                 <Button
                     variant="night"
                     icon="keyboard"
-                    className="grow"
                     onPress={() => navigate('EnterVin')}
                 >
                     Enter VIN
                 </Button>
-            </View>
+            </ButtonRow>
         </View>
     );
 }

@@ -7,6 +7,7 @@ import { useSaveFinding } from '../../queries/car.js';
 import { useRecalls } from '../../queries/safety.js';
 import { useServices } from '../../queries/services.js';
 import { useAction } from '../../queries/use-action.js';
+import { ButtonRow } from '../design-system/button-row.js';
 import { Button } from '../design-system/button.js';
 import { Card } from '../design-system/card.js';
 import { Checkbox } from '../design-system/checkbox.js';
@@ -62,11 +63,10 @@ function SellerSummary({ car }) {
     const footer = (
         <>
             <ErrorNotice error={share.error ?? save.error} />
-            <View className="flex-row flex-wrap gap-2">
+            <ButtonRow>
                 <Button
                     variant="secondary"
                     icon="share"
-                    className="grow"
                     isDisabled={ticked.length === 0}
                     isBusy={share.isPending}
                     onPress={share.run}
@@ -75,13 +75,12 @@ function SellerSummary({ car }) {
                 </Button>
                 <Button
                     icon="show"
-                    className="grow"
                     isDisabled={ticked.length === 0}
                     onPress={() => setIsShowing(true)}
                 >
                     Show
                 </Button>
-            </View>
+            </ButtonRow>
         </>
     );
 

@@ -6,6 +6,7 @@ import { useMarketValue } from '../../queries/valuations.js';
 import { useVehicle } from '../../queries/vehicle.js';
 import { Badge } from '../design-system/badge.js';
 import { BelowTheFold } from '../design-system/below-the-fold.js';
+import { ButtonRow } from '../design-system/button-row.js';
 import { Button } from '../design-system/button.js';
 import { ErrorNotice } from '../design-system/error-notice.js';
 import { Notice } from '../design-system/notice.js';
@@ -30,18 +31,14 @@ function Actions({ car }) {
     return (
         <>
             <ErrorNotice error={save.error} />
-            <View className="flex-row flex-wrap gap-2">
+            <ButtonRow>
                 {car.entry ? null : (
-                    <Button
-                        variant="secondary"
-                        className="grow"
-                        onPress={() => save.mutate()}
-                    >
+                    <Button variant="secondary" onPress={() => save.mutate()}>
                         Save to Garage
                     </Button>
                 )}
-                <ReportButton car={car} className="grow" />
-            </View>
+                <ReportButton car={car} />
+            </ButtonRow>
         </>
     );
 }

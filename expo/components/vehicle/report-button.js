@@ -33,12 +33,8 @@ export function useReportStep({ vin, report, unlock }) {
     };
 }
 
-export function ReportButton({ car, className }) {
+export function ReportButton({ car }) {
     const { label, ...step } = useReportStep(car);
 
-    return (
-        <Button className={className} {...step}>
-            {label}
-        </Button>
-    );
+    return <Button {...step}>{label}</Button>;
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { formatCount } from '../../lib/format/numbers.js';
 import { findDifferingIndexes } from '../../lib/vin/doubt-vin.js';
 import { readTypedVin } from '../../lib/vin/read-vin.js';
@@ -7,6 +6,7 @@ import { useSaveAnswer } from '../../queries/car.js';
 import { VinField } from '../capture/vin-field.js';
 import { VinScanner } from '../capture/vin-scanner.js';
 import { Badge } from '../design-system/badge.js';
+import { ButtonRow } from '../design-system/button-row.js';
 import { Button } from '../design-system/button.js';
 import { Card } from '../design-system/card.js';
 import { ErrorNotice } from '../design-system/error-notice.js';
@@ -74,25 +74,23 @@ export function VinMatchCard({ vin, check, answer }) {
             {typedVin ? (
                 <Comparison vin={vin} seenVin={typedVin} />
             ) : (
-                <View className="flex-row flex-wrap gap-2">
+                <ButtonRow>
                     <Button
                         variant="secondary"
                         icon="scan"
-                        className="grow"
                         onPress={() => setIsScanning(true)}
                     >
                         Scan
                     </Button>
                     <Button
                         variant="secondary"
-                        className="grow"
                         onPress={() =>
                             save.mutate({ checkId: check.id, result: 'skip' })
                         }
                     >
                         Skip
                     </Button>
-                </View>
+                </ButtonRow>
             )}
             <ErrorNotice error={save.error} />
             {isScanning ? (

@@ -8,6 +8,7 @@ import {
 import { useRecalls } from '../../queries/safety.js';
 import { useVehicle } from '../../queries/vehicle.js';
 import { Bar } from '../design-system/bar.js';
+import { ButtonRow } from '../design-system/button-row.js';
 import { Button } from '../design-system/button.js';
 import { Notice } from '../design-system/notice.js';
 import { Footnote, Text } from '../design-system/text.js';
@@ -46,23 +47,19 @@ export function WalkAroundScreen({ car }) {
     const StageCard = stage === VIN_MATCH_STAGE ? VinMatchCard : CheckCard;
 
     const footer = stage ? (
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
             {stageIndex > 0 ? (
                 <Button
                     variant="secondary"
-                    className="grow"
                     onPress={() => setStageIndex(stageIndex - 1)}
                 >
                     Previous
                 </Button>
             ) : null}
-            <Button
-                className="grow"
-                onPress={() => setStageIndex(stageIndex + 1)}
-            >
+            <Button onPress={() => setStageIndex(stageIndex + 1)}>
                 Next: {stages[stageIndex + 1]?.name ?? 'Review'}
             </Button>
-        </View>
+        </ButtonRow>
     ) : (
         <ShareConcernsButton car={car} stages={stages} />
     );
