@@ -5,6 +5,7 @@ import { cacheQuery } from './cache.js';
 import { ON_DEVICE, STORED } from './query-client.js';
 import { useServices } from './services.js';
 import { useAction } from './use-action.js';
+import { useVehicle } from './vehicle.js';
 
 export const GARAGE_KEY = [STORED, 'garage'];
 export const carKey = (vin) => [STORED, 'car', vin];
@@ -114,8 +115,10 @@ export function useRemoveDiagnosis(vin) {
     );
 }
 
-/** Lists the car among the recent lookups whenever its screen comes to the front. */
-export function useNoteLookup(vin, decoded) {
+/** When a car's screen comes to the front, lists it among the recent lookups and keeps its decoded name. */
+export function useNoteLookup(car) {
+    const { vin } = car;
+    const decoded = useVehicle(car).value;
     const { mutate } = useMutation(
         useCarChange(vin, ({ cache }, vehicle) =>
             cache.noteLookup(vin, vehicle),

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { assessReport } from '../../lib/findings/assess-report.js';
 import { formatDay } from '../../lib/format/dates.js';
 import { AMOUNT_RULES } from '../../lib/pricing/read-amount.js';
+import { useNoteLookup } from '../../queries/car.js';
 import { useRecalls } from '../../queries/safety.js';
 import { BelowTheFold } from '../design-system/below-the-fold.js';
 import { Button } from '../design-system/button.js';
@@ -65,14 +66,13 @@ function DisclaimerCard({ notice }) {
     );
 }
 
-// A car with a report opens here, not on its Snapshot, so a do-not-drive recall has to show here too.
-function UrgentRecalls({ car }) {
-    return <UrgentRecallNotices recalls={useRecalls(car)} />;
-}
-
 export function ReportScreen({ car }) {
     const { navigate } = useNavigation();
     const { vin, report } = car;
+    // A car with a report opens here, not on its Snapshot, so a do-not-drive recall has to show here too.
+    const recalls = useRecalls(car);
+
+    useNoteLookup(car);
 
     if (!report) {
         return <MissingReportScreen car={car} />;
@@ -89,7 +89,7 @@ export function ReportScreen({ car }) {
                 </Button>
             }
         >
-            <UrgentRecalls car={car} />
+            <UrgentRecallNotices recalls={recalls} />
             <CarHeading car={car} />
             <Footnote>Records as of {formatDay(report.generatedAt)}</Footnote>
             <StatusChips sections={sections} />

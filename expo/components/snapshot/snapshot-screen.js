@@ -50,7 +50,7 @@ export function SnapshotScreen({ car }) {
     const vehicle = decode.value;
     const priceObstacle = findPriceObstacle(valuation);
 
-    useNoteLookup(car.vin, vehicle);
+    useNoteLookup(car);
 
     return (
         <Screen

@@ -81,7 +81,13 @@ function readOdometer(row) {
 
 /** Only the fields named here are kept. Adverts, which can name a private seller, are dropped whole. */
 export function normalizeReport(reply) {
-    const brandRecords = readRecords([reply.checks], readBrand);
+    // The reseller says that there is an adverse record, yet lists none.
+    const isWithheld =
+        reply.clean === false &&
+        [reply.checks, reply.jsi, reply.salvage].every((rows) => !rows?.length);
+    const brandRecords = isWithheld
+        ? null
+        : readRecords([reply.checks], readBrand);
     const totalLossRecords = readRecords([reply.jsi], (row) => ({
         type: readText(row.record_type),
         source: readText(row.brander_name),

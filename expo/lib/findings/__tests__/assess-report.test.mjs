@@ -33,6 +33,7 @@ for (const [change, expected] of [
         'pass pass pass pass',
     ],
     [{ checks: undefined }, 'noData noData noData noData'],
+    [{ clean: false }, 'noData noData noData noData'],
     [{ jsi: [null] }, 'flag pass flag pass'],
     [{ thefts: 'unavailable' }, 'noData pass pass pass'],
     [{ accidents: undefined }, 'pass pass noData pass'],
