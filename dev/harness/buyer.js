@@ -64,6 +64,17 @@ export async function createBuyer(page, { webUrl, standInsUrl, relayUrl }) {
         openTab: (name) => control('tab')(name).click(),
         restart: () => open(new URL(page.url()).pathname),
 
+        /** Waits out the launch's own try at an unfinished purchase, so that it cannot race what follows. */
+        async restartAndDrain() {
+            const path = new URL(page.url()).pathname;
+
+            await page.goto('about:blank');
+            await Promise.all([
+                page.waitForResponse(/receipts\/verify/),
+                open(path),
+            ]);
+        },
+
         async save({ vin }) {
             await open(`/vehicle/${vin}`);
             await tap('Save to Garage');

@@ -1,8 +1,7 @@
 import { SAMPLE_CARS } from '../sample-cars/sample-cars.js';
 import { drawBarcodeLabel } from './pictures.js';
 
-const { civic, lexus, f250, telluride, i4, eclipse, wrangler, european } =
-    SAMPLE_CARS;
+const { civic, lexus, f250, telluride, i4, eclipse, european } = SAMPLE_CARS;
 
 const never = () => new Promise(() => {});
 
@@ -92,17 +91,22 @@ export const TOURS = {
     },
 
     async buying({ buyer, look, stack: { standIns } }) {
-        await buyer.open(`/vehicle/${wrangler.vin}/unlock`);
+        await buyer.open(`/vehicle/${lexus.vin}/unlock`);
         await look('unlock', 'Buy for');
-        standIns.answer('/androidpublisher', 503, {});
+        standIns.answer('/pullreport', 503, {});
+
+        const recoverStore = standIns.answer('/androidpublisher', 503, {});
+
         await buyer.tap('Buy for $9.99');
         await buyer.tap('Approve');
         await look('unlock-unconfirmed', 'Payment received');
-        standIns.stopIntercepting();
+        await buyer.restartAndDrain();
+        recoverStore();
         await buyer.tap('Check payment');
         await look('report-failed', "Couldn't fetch your report");
+        standIns.stopIntercepting();
         await buyer.tap('Retry');
-        await look('report-flood', 'Title brand: Flood');
+        await look('report-salvage', 'Title brand: Salvage');
         await buyer.tap('Seller Summary');
         await look('seller-summary', 'No open recalls');
         await buyer.tap('Show');

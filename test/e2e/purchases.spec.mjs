@@ -108,10 +108,7 @@ test('a paid car never shows Buy: not unverified, not unfetched, not deleted', a
         .evaluate((button) => [button.click(), button.click()]);
     await buyer.tap('Approve');
     await buyer.see('Payment received');
-    await Promise.all([
-        buyer.restart(),
-        buyer.page.waitForResponse(/receipts\/verify/),
-    ]);
+    await buyer.restartAndDrain();
     await buyer.tap('Check payment');
     await expect(buyer.text("Couldn't check the payment")).toBeVisible();
     await expect(buyer.button(/^Buy/)).toBeHidden();
