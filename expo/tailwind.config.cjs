@@ -28,6 +28,8 @@ module.exports = {
     theme: {
         colors: {
             transparent: 'transparent',
+            // Tailwind's base styles colour an empty field with this.
+            gray: { 400: 'var(--color-muted)' },
             ...MARK_COLORS,
             ...mapEntries(THEMES.light, ([role]) => [
                 role,

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -8,6 +9,9 @@ const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 export const WEB_EXPORT_FOLDER = fileURLToPath(
     new URL('../dist', import.meta.url),
 );
+
+// Left to itself, Metro uses one of two cores.
+export const ON_EVERY_CORE = ['--max-workers', String(availableParallelism())];
 
 export function spawnExpo(
     args,
@@ -48,5 +52,5 @@ export async function runExpo(args, options) {
 }
 
 export function exportWebApp() {
-    return runExpo(['export', '--platform', 'web']);
+    return runExpo(['export', '--platform', 'web', ...ON_EVERY_CORE]);
 }
