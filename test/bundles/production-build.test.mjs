@@ -84,7 +84,7 @@ test('the app asks only for the permissions it uses', async () => {
             .sort(),
         [
             'NSCameraUsageDescription',
-            // Introspection finds the dev workspace's dev client. The app does not link it, so a build leaves this out.
+            // The dev client's. Its plugin also adds an Xcode phase that strips this from all but Debug builds.
             'NSLocalNetworkUsageDescription',
             'NSPhotoLibraryUsageDescription',
         ],
