@@ -50,6 +50,24 @@ test('a note and an asking price are kept and searched, and outlast Clear cache'
     );
 });
 
+test('a failed save says so and keeps what was typed', async ({ buyer }) => {
+    await buyer.save(civic);
+    await buyer.field('Note').waitFor();
+    // In a browser SQLite runs in a worker, so this is what a full disk looks like.
+    await buyer.page.evaluate(() => {
+        Worker.prototype.postMessage = () => {
+            throw new Error('Disk full');
+        };
+    });
+    await buyer.field('Asking price').fill('9,500');
+    await buyer.field('Note').fill('Two keys');
+    await expect(
+        buyer.card('Your notes').getByText("Couldn't save to this phone"),
+    ).toHaveCount(2);
+    await expect(buyer.field('Asking price')).toHaveValue('9,500');
+    await expect(buyer.field('Note')).toHaveValue('Two keys');
+});
+
 test.describe('in a second tab', () => {
     // SQLite's worker reports the lock as an uncaught error too.
     test.use({ expectedFault: /createSyncAccessHandle/ });

@@ -1,14 +1,17 @@
+import { choosePhoto } from '@lotlamp/app/lib/device/choose-photo.js';
 import { getInstallId } from '@lotlamp/app/lib/device/install-id.js';
 import { photoFiles } from '@lotlamp/app/lib/device/photo-files.js';
 import { sharing } from '@lotlamp/app/lib/device/sharing.js';
 import { intentRequest } from '@lotlamp/common/contract/purchases.js';
 import { getAndroidId } from 'expo-application';
 import { File } from 'expo-file-system';
+import * as picker from 'expo-image-picker';
 import { getItem } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+jest.mock('expo-image-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
@@ -41,6 +44,20 @@ test('a photo is written as bytes under its name, and can be removed twice', asy
     await photoFiles.remove('dent.jpg');
     await photoFiles.remove('dent.jpg');
     expect(await photoFiles.findUri('dent.jpg')).toBeNull();
+});
+
+test('a denied camera or library is explained, and backing out is no error', async () => {
+    picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    picker.launchImageLibraryAsync
+        .mockRejectedValueOnce({ code: 'ERR_MISSING_PHOTO_LIBRARY_PERMISSION' })
+        .mockResolvedValueOnce({ canceled: true, assets: null });
+    await expect(choosePhoto('camera')).rejects.toMatchObject({
+        code: 'camera_denied',
+    });
+    await expect(choosePhoto('library')).rejects.toMatchObject({
+        code: 'library_denied',
+    });
+    expect(await choosePhoto('library')).toBeNull();
 });
 
 test('a captured view is shared as a PNG file URL', async () => {
