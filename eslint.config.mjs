@@ -116,6 +116,17 @@ export default [
     {
         files: ['{common,expo,relay}/**/*.js'],
         rules: {
+            // The zones see only relative paths, so the workspaces' package names are barred here.
+            'no-restricted-imports': [
+                'error',
+                {
+                    patterns: [
+                        '@lotlamp/app',
+                        '@lotlamp/relay',
+                        '@lotlamp/dev',
+                    ],
+                },
+            ],
             'import-x/no-restricted-paths': [
                 'error',
                 { basePath: import.meta.dirname, zones: importZones },
